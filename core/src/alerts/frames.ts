@@ -1,0 +1,3 @@
+export const alertClientFrames = [] as const;
+
+export type AlertServerFrame = never;

@@ -1,0 +1,3 @@
+export const chatClientFrames = [] as const;
+
+export type ChatServerFrame = never;
