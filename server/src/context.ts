@@ -1,0 +1,51 @@
+import type { DestinationStream } from 'pino';
+
+import type { Config } from './config';
+import { migrate } from './db/migrate';
+import { openDatabase } from './db/open';
+import type { Db } from './db/schema';
+import { Bus } from './live/bus';
+import { Feed } from './live/feed';
+import { Hub } from './live/hub';
+import { createLog, type Log } from './log';
+import { MediaLibrary } from './media/library';
+
+/** What routes, jobs and commands work with. */
+export interface Context {
+  config: Config;
+  db: Db;
+  bus: Bus;
+  feed: Feed;
+  hub: Hub;
+  media: MediaLibrary;
+  log: Log;
+  now(): number;
+  /** A line for the operator's terminal. */
+  print(line: string): void;
+  close(): Promise<void>;
+}
+
+export interface ContextOptions {
+  now?: () => number;
+  print?: (line: string) => void;
+  logDestination?: DestinationStream;
+  inMemory?: boolean;
+}
+
+export async function openContext(config: Config, options: ContextOptions = {}): Promise<Context> {
+  const { now = Date.now, print = (line) => void process.stdout.write(`${line}\n`) } = options;
+  const log = createLog(config, options.logDestination);
+  const db = openDatabase(config, log, options.inMemory);
+  await migrate(db);
+  const bus = new Bus(db, log, config.DATABASE_URL);
+  const feed = new Feed(db, bus, log, now);
+  const hub = new Hub(feed, bus);
+  const media = new MediaLibrary({ db, config, log, now });
+
+  async function close(): Promise<void> {
+    await bus.close();
+    await feed.stop();
+    await db.destroy();
+  }
+  return { config, db, bus, feed, hub, media, log, now, print, close };
+}

@@ -1,0 +1,10 @@
+import { onTestFinished } from 'vitest';
+
+import { startTestServer, type TestServer, type TestServerOptions } from './server';
+
+/** A server that stops when the current test ends. */
+export async function serverForTest(options?: TestServerOptions): Promise<TestServer> {
+  const server = await startTestServer(options);
+  onTestFinished(() => server.stop());
+  return server;
+}
