@@ -1,0 +1,5 @@
+import { phone } from '../__tests__/support/phone';
+
+export const getItemAsync = async (key) => phone.keychain.get(key) ?? null;
+export const setItemAsync = async (key, value) => void phone.keychain.set(key, value);
+export const deleteItemAsync = async (key) => void phone.keychain.delete(key);

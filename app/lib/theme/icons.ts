@@ -1,0 +1,1 @@
+export type { MaterialIconsIconName as IconName } from '@react-native-vector-icons/material-icons';

@@ -1,0 +1,3 @@
+export function IncidentDetailScreen() {
+  return null;
+}

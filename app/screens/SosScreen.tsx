@@ -1,0 +1,3 @@
+export function SosScreen() {
+  return null;
+}

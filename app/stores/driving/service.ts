@@ -1,0 +1,3 @@
+export function startDriving(): () => void {
+  return () => {};
+}

@@ -1,0 +1,55 @@
+import { startAlerts } from './alerts/service';
+import { startChat } from './chat/service';
+import { startCircles } from './circles/service';
+import { startDriving } from './driving/service';
+import { startIncidents } from './incidents/service';
+import { startLive } from './live';
+import { startOutbox } from './outbox';
+import { loadDeviceStores } from './persistence';
+import { startPosition } from './position';
+import { startLanguageSync } from './preferences';
+import { startReports } from './reports/service';
+import { startServerData } from './serverData';
+import { refreshServiceInfo } from './serviceInfo';
+import { restoreSession, useSession } from './session';
+import { startSos } from './sos/service';
+
+/** Each runs while someone is signed in, and returns the way to stop it. */
+const services = [
+  startServerData,
+  startLanguageSync,
+  startIncidents,
+  startReports,
+  startAlerts,
+  startCircles,
+  startChat,
+  startDriving,
+  startSos,
+  startOutbox,
+  startLive,
+];
+
+let stops: (() => void)[] = [];
+
+useSession.subscribe(({ user }, before) => {
+  if (user?.id === before.user?.id) return;
+  stops.forEach((stop) => stop());
+  stops = user ? services.map((start) => start()) : [];
+});
+
+let started: Promise<void> | undefined;
+
+async function start(): Promise<void> {
+  await loadDeviceStores();
+  void refreshServiceInfo();
+  await Promise.all([startPosition(), restoreSession()]);
+}
+
+/** Loads what the phone stored and starts the services. Screens and background tasks both await it. */
+export function startRuntime(): Promise<void> {
+  started ??= start().catch((error: unknown) => {
+    started = undefined;
+    throw error;
+  });
+  return started;
+}

@@ -1,0 +1,23 @@
+import { splitAtDateLine, type Bounds, type Point } from '@safety/core/geo';
+import type { PublicIncident } from '@safety/core/incidents/model';
+
+import { eventKind } from '../live/topics';
+
+/** Published under `areaTopic`. `authorId` only keeps authors from being alerted; no frame carries it. */
+export const incidentReported = eventKind<{ incident: PublicIncident; authorId: string | null }>('incident.reported');
+
+const AREAS_PER_DEGREE = 5;
+const areaIndex = (degrees: number): number => Math.floor(degrees * AREAS_PER_DEGREE);
+
+export const areaTopic = ({ lat, lng }: Point): string => `area:${areaIndex(lat)}:${areaIndex(lng)}`;
+
+/** Every topic that a point within the box can have. */
+export function areaTopicsIn(bounds: Bounds): string[] {
+  const topics: string[] = [];
+  for (const [west, south, east, north] of splitAtDateLine(bounds)) {
+    for (let row = areaIndex(south); row <= areaIndex(north); row++) {
+      for (let column = areaIndex(west); column <= areaIndex(east); column++) topics.push(`area:${row}:${column}`);
+    }
+  }
+  return topics;
+}
