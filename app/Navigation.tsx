@@ -11,36 +11,15 @@ import { useColors } from '@hooks/useColors';
 import { goBack, linking, navigationRef, openWaitingPath } from '@lib/navigation/links';
 import type { Routes } from '@lib/navigation/routes';
 import { typography, type Palette } from '@lib/theme/tokens';
-import { AlarmScreen } from '@screens/AlarmScreen';
 import { AlertSettingsScreen } from '@screens/AlertSettingsScreen';
 import { AlertsScreen } from '@screens/AlertsScreen';
-import { ChatScreen } from '@screens/ChatScreen';
-import { CheckInsScreen } from '@screens/CheckInsScreen';
-import { CircleCreateScreen } from '@screens/CircleCreateScreen';
-import { CircleInviteScreen } from '@screens/CircleInviteScreen';
-import { CircleJoinScreen } from '@screens/CircleJoinScreen';
-import { CircleManageScreen } from '@screens/CircleManageScreen';
-import { CircleMapScreen } from '@screens/CircleMapScreen';
-import { DrivingScreen } from '@screens/DrivingScreen';
-import { FakeCallScreen } from '@screens/FakeCallScreen';
 import { IncidentDetailScreen } from '@screens/IncidentDetailScreen';
-import { IncomingCallScreen } from '@screens/IncomingCallScreen';
 import { LanguageScreen } from '@screens/LanguageScreen';
-import { MemberDetailScreen } from '@screens/MemberDetailScreen';
 import { MyReportsScreen } from '@screens/MyReportsScreen';
-import { MyTripsScreen } from '@screens/MyTripsScreen';
-import { NearbyScreen } from '@screens/NearbyScreen';
 import { PermissionsScreen } from '@screens/PermissionsScreen';
-import { PlaceEditScreen } from '@screens/PlaceEditScreen';
-import { PlacesScreen } from '@screens/PlacesScreen';
-import { RecordScreen } from '@screens/RecordScreen';
-import { RecordingsScreen } from '@screens/RecordingsScreen';
 import { ReportScreen } from '@screens/ReportScreen';
-import { SavedPointScreen } from '@screens/SavedPointScreen';
-import { SharingScreen } from '@screens/SharingScreen';
 import { SignInScreen } from '@screens/SignInScreen';
 import { SosScreen } from '@screens/SosScreen';
-import { TripDetailScreen } from '@screens/TripDetailScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
 import { usePreferences } from '@stores/preferences';
 import { useSession } from '@stores/session';
@@ -74,37 +53,6 @@ const signedInScreens = (
     <Stack.Screen name="MyReports" component={MyReportsScreen} />
     <Stack.Screen name="Alerts" component={AlertsScreen} />
     <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
-    <Stack.Screen name="SavedPoint" component={SavedPointScreen} />
-    <Stack.Screen name="Nearby" component={NearbyScreen} />
-    <Stack.Screen name="CircleCreate" component={CircleCreateScreen} />
-    <Stack.Screen name="CircleJoin" component={CircleJoinScreen} />
-    <Stack.Screen name="CircleMap" component={CircleMapScreen} />
-    <Stack.Screen name="CircleManage" component={CircleManageScreen} />
-    <Stack.Screen name="CircleInvite" component={CircleInviteScreen} />
-    <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
-    <Stack.Screen name="Sharing" component={SharingScreen} />
-    <Stack.Screen name="Places" component={PlacesScreen} />
-    <Stack.Screen name="PlaceEdit" component={PlaceEditScreen} />
-    <Stack.Screen name="CheckIns" component={CheckInsScreen} />
-    <Stack.Screen name="Chat" component={ChatScreen} />
-    <Stack.Screen name="Driving" component={DrivingScreen} />
-    <Stack.Screen name="MyTrips" component={MyTripsScreen} />
-    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-  </>
-);
-
-/** These outlast a session, so a sign-in that expires never interrupts an alarm or a recording. */
-const safetyScreens = (
-  <>
-    <Stack.Screen name="Alarm" component={AlarmScreen} />
-    <Stack.Screen name="Record" component={RecordScreen} />
-    <Stack.Screen name="Recordings" component={RecordingsScreen} />
-    <Stack.Screen name="FakeCall" component={FakeCallScreen} />
-    <Stack.Screen
-      name="IncomingCall"
-      component={IncomingCallScreen}
-      options={{ ...bare, gestureEnabled: false }}
-    />
   </>
 );
 
@@ -140,7 +88,6 @@ export function Navigation() {
         )}
         {signedIn && permissionsAsked && signedInScreens}
         <Stack.Screen name="Language" component={LanguageScreen} navigationKey={String(signedIn)} />
-        {safetyScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

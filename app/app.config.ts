@@ -18,10 +18,51 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // Drafts and cached reports say where someone lives, so they stay out of cloud backups.
+    allowBackup: false,
+    permissions: ['POST_NOTIFICATIONS'],
+    blockedPermissions: [
+      'READ_PHONE_STATE',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#9333EA' },
   },
   web: { name: 'Neighborhood Safety Alert', favicon: './assets/logo.png', output: 'single' },
-  plugins: [['expo-location', { locationWhenInUsePermission: prompts.location }]],
+  plugins: [
+    '@rnmapbox/maps',
+    '@react-native-vector-icons/material-icons',
+    './plugins/withNotificationIcon',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: prompts.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/logo.png', backgroundColor: '#09090B' },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        ios: { enableSceneSupport: true },
+        // Notifee ships its Android core inside its package. The path is from android/app.
+        android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
+  ],
 };
 
 export default config;

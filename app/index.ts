@@ -1,7 +1,6 @@
 import '@lib/i18n/polyfills';
-// The system starts these without any screen, so they are defined as soon as the bundle loads.
+// The system starts this without any screen, so it is defined as soon as the bundle loads.
 import './background/alerts';
-import './background/location';
 
 import { registerRootComponent } from 'expo';
 

@@ -1,7 +1,6 @@
 import { phone } from '../__tests__/support/phone';
 
 export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
-export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 export class Directory {
   constructor(...parts) {
@@ -35,23 +34,5 @@ export class File extends Directory {
 
   write(content) {
     phone.files.set(this.uri, content);
-  }
-
-  async move(destination) {
-    destination.write(phone.files.get(this.uri));
-    this.delete();
-  }
-
-  async upload(url, { httpMethod, headers, fieldName, signal, onProgress }) {
-    const { FormData, Blob } = globalThis.host;
-    const body = new FormData();
-    body.append(fieldName, new Blob([phone.files.get(this.uri)]), 'upload');
-    onProgress({ bytesSent: this.size / 2, totalBytes: this.size });
-    const response = await fetch(url, { method: httpMethod, headers, body, signal });
-    return {
-      status: response.status,
-      body: await response.text(),
-      headers: Object.fromEntries(response.headers),
-    };
   }
 }

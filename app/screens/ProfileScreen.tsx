@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DrivingSettings } from '@components/driving/DrivingSettings';
 import { Card, LinkRow, Screen, Text } from '@components/ui';
 import { currentLanguage, languageNames } from '@lib/i18n';
 
@@ -12,7 +11,6 @@ const NEIGHBORHOOD_LINKS = [
   ['MyReports', 'history'],
   ['Alerts', 'notifications-none'],
   ['AlertSettings', 'tune'],
-  ['Nearby', 'local-hospital'],
 ] as const;
 
 export function ProfileScreen() {
@@ -38,7 +36,6 @@ export function ProfileScreen() {
           hint={languageNames[currentLanguage()]}
           onPress={() => navigation.navigate('Language')}
         />
-        <DrivingSettings />
       </Card>
       <AccountActions />
       <Text variant="small" tone="muted" center>

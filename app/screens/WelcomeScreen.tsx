@@ -10,7 +10,7 @@ import { useSession } from '@stores/session';
 const PROMISES = [
   ['report', 'add-location-alt'],
   ['alerts', 'notifications-active'],
-  ['circles', 'group'],
+  ['sos', 'emergency'],
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {

@@ -1,7 +1,4 @@
 import { startAlerts } from './alerts/service';
-import { startChat } from './chat/service';
-import { startCircles } from './circles/service';
-import { startDriving } from './driving/service';
 import { startIncidents } from './incidents/service';
 import { startLive } from './live';
 import { startOutbox } from './outbox';
@@ -12,7 +9,6 @@ import { startReports } from './reports/service';
 import { startServerData } from './serverData';
 import { refreshServiceInfo } from './serviceInfo';
 import { restoreSession, useSession } from './session';
-import { startSos } from './sos/service';
 
 /** Each runs while someone is signed in, and returns the way to stop it. */
 const services = [
@@ -21,10 +17,6 @@ const services = [
   startIncidents,
   startReports,
   startAlerts,
-  startCircles,
-  startChat,
-  startDriving,
-  startSos,
   startOutbox,
   startLive,
 ];

@@ -6,7 +6,6 @@ import { call } from '@lib/api/client';
 import { setCredentials } from '@lib/api/credentials';
 import { queryClient } from '@lib/api/queries';
 import { deleteExport, offerExport } from '@lib/device/exportFile';
-import { deleteFilesOf } from '@lib/device/files';
 import { deviceRegion } from '@lib/device/locale';
 import { readSecret, removeSecret, writeSecret } from '@lib/device/secret';
 import { currentLanguage } from '@lib/i18n';
@@ -52,7 +51,6 @@ async function leave(reason: 'expired' | 'signedOut' | 'deleted'): Promise<void>
   queryClient.clear();
   await removeSecret();
   deleteExport();
-  if (reason === 'deleted') await deleteFilesOf(userId);
 }
 
 async function leaveAfter(request: () => Promise<void>, reason: 'signedOut' | 'deleted'): Promise<void> {

@@ -8,7 +8,6 @@ import { Bus } from './live/bus';
 import { Feed } from './live/feed';
 import { Hub } from './live/hub';
 import { createLog, type Log } from './log';
-import { MediaLibrary } from './media/library';
 
 /** What routes, jobs and commands work with. */
 export interface Context {
@@ -17,7 +16,6 @@ export interface Context {
   bus: Bus;
   feed: Feed;
   hub: Hub;
-  media: MediaLibrary;
   log: Log;
   now(): number;
   /** A line for the operator's terminal. */
@@ -40,12 +38,11 @@ export async function openContext(config: Config, options: ContextOptions = {}):
   const bus = new Bus(db, log, config.DATABASE_URL);
   const feed = new Feed(db, bus, log, now);
   const hub = new Hub(feed, bus);
-  const media = new MediaLibrary({ db, config, log, now });
 
   async function close(): Promise<void> {
     await bus.close();
     await feed.stop();
     await db.destroy();
   }
-  return { config, db, bus, feed, hub, media, log, now, print, close };
+  return { config, db, bus, feed, hub, log, now, print, close };
 }

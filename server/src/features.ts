@@ -1,17 +1,11 @@
 import { accounts } from './accounts';
 import { alerts } from './alerts';
-import { chat } from './chat';
-import { circles } from './circles';
-import { driving } from './driving';
-import { evidence } from './evidence';
 import type { Feature } from './feature';
 import { incidents } from './incidents';
-import { media } from './media';
-import { openData } from './openData';
 import { platform } from './platform';
 
-const holdingUserData = [incidents, alerts, circles, chat, driving, evidence, media];
+const holdingUserData = [incidents, alerts];
 
-export const features: Feature[] = [platform, accounts(holdingUserData), ...holdingUserData, openData];
+export const features: Feature[] = [platform, accounts(holdingUserData), ...holdingUserData];
 
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -25,6 +25,8 @@ export function loadApp() {
   jest.resetModules();
   run = { timers: new Set() };
   trackTimers(run.timers);
+  // Expo installs its own `fetch` as it loads, so it has to load first.
+  require('expo');
   const thisRun = run;
   const never = new Promise(() => {});
   const whileAlive = (promise) => promise.finally(() => (run === thisRun ? undefined : never));
@@ -40,7 +42,6 @@ export function loadApp() {
   AppState.addEventListener = (_event, listener) => listen('appState', listener);
   require('@lib/i18n/polyfills');
   require('../../background/alerts');
-  require('../../background/location');
   return require('@stores/runtime');
 }
 

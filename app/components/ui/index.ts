@@ -8,7 +8,6 @@ export { Icon, IconTile } from './Icon';
 export { List } from './List';
 export { ListRow } from './ListRow';
 export { LoadingRows } from './LoadingRows';
-export { Photo } from './Photo';
 export { QueryView } from './QueryView';
 export { Screen } from './Screen';
 export { LinkRow, RadioRow, SwitchRow } from './SettingRow';

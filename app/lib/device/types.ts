@@ -11,22 +11,8 @@ export interface Fix extends Point {
   at: number;
 }
 
-export interface UploadRequest {
-  url: string;
-  method: 'POST' | 'PUT';
-  headers: Record<string, string>;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
-}
-
 export interface RawReply {
   status: number;
   text: string;
   retryAfter: string | null;
-}
-
-/** What `Image` and the video player take. */
-export interface MediaSource {
-  uri: string;
-  headers?: Record<string, string>;
 }

@@ -21,28 +21,7 @@ const config: LinkingOptions<Routes>['config'] = {
     MyReports: 'my-reports',
     Alerts: 'recent-alerts',
     AlertSettings: 'alert-settings',
-    SavedPoint: 'saved-point',
-    Nearby: 'nearby',
-    CircleCreate: 'new-circle',
-    CircleJoin: 'join/:code?',
-    CircleMap: 'circle/:circleId',
-    CircleManage: 'circle/:circleId/settings',
-    CircleInvite: 'circle/:circleId/invite',
-    MemberDetail: 'circle/:circleId/member/:userId',
-    Sharing: 'circle/:circleId/sharing',
-    Places: 'circle/:circleId/places',
-    PlaceEdit: 'circle/:circleId/place/:placeId?',
-    CheckIns: 'circle/:circleId/check-ins',
-    Chat: 'circle/:circleId/chat',
-    Driving: 'circle/:circleId/driving',
-    MyTrips: 'my-trips',
-    TripDetail: 'trip/:tripId',
     Emergency: 'emergency',
-    Alarm: 'alarm',
-    Record: 'record',
-    Recordings: 'recordings',
-    FakeCall: 'fake-call',
-    IncomingCall: 'incoming-call',
   },
 };
 
@@ -65,7 +44,7 @@ export function openWaitingPath(): void {
   if (waitingPath) openPath(waitingPath);
 }
 
-/** With nothing to go back to, as after a session ended under an alarm, it goes to the first screen. */
+/** With nothing to go back to, as after a link, it goes to the first screen. */
 export function goBack(): void {
   if (navigationRef.canGoBack()) return navigationRef.goBack();
   const [first] = navigationRef.getRootState()?.routeNames ?? [];

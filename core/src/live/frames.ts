@@ -2,9 +2,6 @@ import { z } from 'zod';
 
 import { alertClientFrames, type AlertServerFrame } from '../alerts/frames';
 import type { ErrorReply } from '../api/fields';
-import { chatClientFrames, type ChatServerFrame } from '../chat/frames';
-import type { CircleServerFrame } from '../circles/frames';
-import type { DrivingServerFrame } from '../driving/frames';
 import { incidentClientFrames, type IncidentServerFrame } from '../incidents/frames';
 import { SECOND } from '../time';
 
@@ -27,7 +24,6 @@ export const clientFrame = z.discriminatedUnion('type', [
   ping,
   ...incidentClientFrames,
   ...alertClientFrames,
-  ...chatClientFrames,
 ]);
 export type ClientFrame = z.infer<typeof clientFrame>;
 
@@ -40,10 +36,7 @@ export type ServerFrame =
   | { type: 'ack'; requestId: number; result?: unknown }
   | ({ type: 'refused'; requestId?: number; status: number } & ErrorReply)
   | IncidentServerFrame
-  | AlertServerFrame
-  | CircleServerFrame
-  | ChatServerFrame
-  | DrivingServerFrame;
+  | AlertServerFrame;
 
 /** Frames that are replayed to a returning client carry their place in the feed. */
 export type WireFrame = ServerFrame & { cursor?: number };

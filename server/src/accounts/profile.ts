@@ -25,7 +25,6 @@ async function eraseAccount(context: Context, features: Feature[], userId: strin
     await tx.deleteFrom('signInCodes').where('destination', '=', destination).execute();
     publish.event(sessionsEnded, { sessionIds: sessions.map(({ id }) => id) });
   });
-  await context.media.sweep();
 }
 
 export function serveProfile(app: FastifyInstance, context: Context, features: Feature[]): void {

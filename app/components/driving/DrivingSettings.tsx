@@ -1,3 +1,0 @@
-export function DrivingSettings() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function ChatScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function CircleCreateScreen() {
-  return null;
-}

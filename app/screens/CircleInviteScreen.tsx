@@ -1,3 +1,0 @@
-export function CircleInviteScreen() {
-  return null;
-}

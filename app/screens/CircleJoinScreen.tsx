@@ -1,3 +1,0 @@
-export function CircleJoinScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function CircleManageScreen() {
-  return null;
-}

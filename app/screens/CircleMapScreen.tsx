@@ -1,3 +1,0 @@
-export function CircleMapScreen() {
-  return null;
-}

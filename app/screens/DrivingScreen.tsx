@@ -1,3 +1,0 @@
-export function DrivingScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function IncomingCallScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function MemberDetailScreen() {
-  return null;
-}

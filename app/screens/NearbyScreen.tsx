@@ -1,3 +1,0 @@
-export function NearbyScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function PlaceEditScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function RecordScreen() {
-  return null;
-}

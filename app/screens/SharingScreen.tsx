@@ -1,3 +1,0 @@
-export function SharingScreen() {
-  return null;
-}

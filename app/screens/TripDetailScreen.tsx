@@ -1,3 +1,0 @@
-export function TripDetailScreen() {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function startChat(): () => void {
-  return () => {};
-}

@@ -1,3 +1,0 @@
-export function startDriving(): () => void {
-  return () => {};
-}

@@ -1,3 +1,0 @@
-export const chatClientFrames = [] as const;
-
-export type ChatServerFrame = never;
