@@ -31,7 +31,7 @@ export function TextField({ label, hideLabel, hint, error, ...input }: Props) {
         aria-invalid={Boolean(error)}
         maxFontSizeMultiplier={2}
         keyboardAppearance={colors.scheme}
-        inputContainerStyle={error ? { borderColor: colors.danger } : undefined}
+        inputContainerStyle={error ? { borderColor: colors.danger } : {}}
         {...input}
       />
       {Boolean(note) && (
