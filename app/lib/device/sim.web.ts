@@ -1,0 +1,1 @@
+export const simCountry = (): Promise<string | undefined> => Promise.resolve(undefined);
