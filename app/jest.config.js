@@ -20,6 +20,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   moduleNameMapper: { '^@(screens|components|hooks|stores|lib)/(.*)$': '<rootDir>/$1/$2' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
 });
 
