@@ -49,15 +49,6 @@ export const deleteIncident = endpoint({
   params: idParams,
 });
 
-export const putIncidentPhoto = endpoint({
-  method: 'PUT',
-  path: '/incidents/:id/photo',
-  summary: 'Attach the photo to one of your own reports',
-  params: idParams,
-  upload: true,
-  reply: incident,
-});
-
 export const voteOnIncident = endpoint({
   method: 'POST',
   path: '/incidents/:id/vote',

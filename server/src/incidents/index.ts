@@ -1,3 +1,51 @@
-import type { Feature } from '../feature';
+import { toIso } from '@safety/core/time';
 
-export const incidents: Feature = { serve() {} };
+import type { Feature } from '../feature';
+import { serveBrowsing } from './browsing';
+import { addDemoCommand } from './demo';
+import { addModerationCommands } from './moderation';
+import { serveReporting } from './reporting';
+import { selectOwn, toIncident } from './rows';
+import { serveViews } from './views';
+import { serveVoting } from './voting';
+
+const withIsoTime = <Row extends { at: number }>(row: Row) => ({ ...row, at: toIso(row.at) });
+
+export const incidents: Feature = {
+  serve(app, context) {
+    serveReporting(app, context);
+    serveBrowsing(app, context);
+    serveVoting(app, context);
+    serveViews(context);
+  },
+
+  commands(program, withContext) {
+    addDemoCommand(program, withContext);
+    addModerationCommands(program, withContext);
+  },
+
+  async exportData({ db }, userId) {
+    const reports = await selectOwn(db, userId).execute();
+    const votes = await db
+      .selectFrom('votes')
+      .select(['incidentId', 'value', 'at'])
+      .where('userId', '=', userId)
+      .execute();
+    const flags = await db
+      .selectFrom('flags')
+      .select(['incidentId', 'reason', 'at'])
+      .where('userId', '=', userId)
+      .execute();
+    return {
+      incidents: reports.map((row) => toIncident(row, userId)),
+      votes: votes.map(withIsoTime),
+      flags: flags.map(withIsoTime),
+    };
+  },
+
+  async eraseData(_context, { tx, userId }) {
+    await tx.deleteFrom('incidents').where('authorId', '=', userId).where('status', '=', 'deleted').execute();
+    // A client's ids may share a prefix, which would link the reports after the author is gone.
+    await tx.updateTable('incidents').set({ clientId: null }).where('authorId', '=', userId).execute();
+  },
+};

@@ -1,1 +1,30 @@
-export type IncidentTables = object;
+import type { IncidentStatus, IncidentType, VoteValue } from '@safety/core/incidents/model';
+
+import type { Flag } from '../db/schema';
+
+export interface IncidentRow {
+  id: string;
+  /** Null for samples, and once the author's account is deleted. */
+  authorId: string | null;
+  clientId: string | null;
+  type: IncidentType;
+  lat: number;
+  lng: number;
+  cell: number;
+  region: number;
+  description: string;
+  occurredAt: number;
+  createdAt: number;
+  /** Counts are stored, not derived, so that they outlive the accounts that voted. */
+  confirmCount: number;
+  dismissCount: number;
+  flagCount: number;
+  status: IncidentStatus;
+  sample: Flag;
+}
+
+export interface IncidentTables {
+  incidents: IncidentRow;
+  votes: { incidentId: string; userId: string; value: VoteValue; at: number };
+  flags: { incidentId: string; userId: string; reason: string; at: number };
+}

@@ -1,0 +1,38 @@
+import { isVisible } from '@safety/core/incidents/status';
+
+import { lockRow } from '../db/lock';
+import type { Tx } from '../db/schema';
+import { withdrawEvents, type Publisher } from '../live/feed';
+import { areaTopic, incidentChanged } from './events';
+import { toPublic } from './rows';
+import type { IncidentRow } from './tables';
+
+export async function lockIncident(tx: Tx, id: string): Promise<IncidentRow | undefined> {
+  await lockRow(tx, 'incidents', id);
+  return tx.selectFrom('incidents').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Stores a change to a locked report, and tells every node. */
+export async function saveChange(
+  tx: Tx,
+  publish: Publisher,
+  row: IncidentRow,
+  change: Partial<IncidentRow>,
+): Promise<void> {
+  await tx.updateTable('incidents').set(change).where('id', '=', row.id).execute();
+  const incident = toPublic({ ...row, ...change });
+  // Otherwise a phone that was away would still be alerted to it.
+  if (!isVisible(incident.status)) await withdrawEvents(tx, row.id);
+  publish.event(
+    incidentChanged,
+    { incident, previousStatus: row.status },
+    { topic: areaTopic(row), subject: row.id },
+  );
+}
+
+/** The row stays, without its text: it still counts against the hourly limit and answers a retry. */
+export async function markDeleted(tx: Tx, publish: Publisher, row: IncidentRow): Promise<void> {
+  await tx.deleteFrom('votes').where('incidentId', '=', row.id).execute();
+  await tx.deleteFrom('flags').where('incidentId', '=', row.id).execute();
+  await saveChange(tx, publish, row, { status: 'deleted', description: '' });
+}
