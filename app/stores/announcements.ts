@@ -13,7 +13,8 @@ export interface Announcement extends LocalNotification {
 export function announce({ icon, ...notification }: Announcement): void {
   const { title, body, path } = notification;
   if (isInForeground()) toast.notice({ title, body, icon, tone: 'accent', onPress: () => openPath(path) });
-  else void pushGateway.show(notification);
+  // An alert that the system refuses to show is still in the recent list.
+  else pushGateway.show(notification).catch(() => {});
 }
 
 export const askToNotify = () => pushGateway.register();

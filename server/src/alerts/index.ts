@@ -1,3 +1,22 @@
-import type { Feature } from '../feature';
+import { DEFAULT_ALERT_PREF, getAlertPref, putAlertPref } from '@safety/core/alerts/api';
 
-export const alerts: Feature = { serve() {} };
+import type { Feature } from '../feature';
+import { route } from '../http/route';
+import { deliverAlerts } from './delivery';
+import { findPref, savePref } from './prefs';
+
+export const alerts: Feature = {
+  serve(app, context) {
+    route(
+      app,
+      getAlertPref,
+      async ({ userId }) => (await findPref(context.db, userId))?.pref ?? DEFAULT_ALERT_PREF,
+    );
+    route(app, putAlertPref, ({ userId, body }) => savePref(context, userId, body));
+    deliverAlerts(context);
+  },
+
+  async exportData({ db }, userId) {
+    return { alertPref: (await findPref(db, userId))?.pref ?? null };
+  },
+};

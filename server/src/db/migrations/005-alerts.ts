@@ -1,3 +1,12 @@
 import type { Kysely } from 'kysely';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+import { ownedBy, required } from '../columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('alertPrefs')
+    .addColumn('userId', 'text', (column) => ownedBy('users')(column).primaryKey())
+    .addColumn('pref', 'text', required)
+    .addColumn('sinceCursor', 'bigint', required)
+    .execute();
+}
