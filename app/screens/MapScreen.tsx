@@ -14,7 +14,7 @@ import { MAX_CONTENT_WIDTH, space } from '@lib/theme/tokens';
 import { MapActions } from './map/MapActions';
 import { MapHint, MapNotices } from './map/MapNotices';
 import { ReportList } from './map/ReportList';
-import { useMapCamera } from './map/useMapCamera';
+import { useViewpoint } from './map/useViewpoint';
 import { useMapReports } from './map/useMapReports';
 
 /** Wide enough for the neighboring blocks, which can join a group at street zoom. */
@@ -26,7 +26,7 @@ export function MapScreen() {
   const navigation = useNavigation();
   const [unavailable, setUnavailable] = useState(false);
   const [list, setList] = useState<{ near?: Point } | null>(null);
-  const { canvas, locate, noLocation } = useMapCamera(unavailable);
+  const { canvas, locate, noLocation } = useViewpoint(unavailable);
   const { pins, clusters, inSight, empty, isPending } = useMapReports();
   const listed = unavailable || list !== null;
   const near = list?.near;

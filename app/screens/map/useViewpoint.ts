@@ -14,7 +14,7 @@ const SETTLE_MS = 200;
 const around = (center: Point): CameraTarget => ({ center, zoom: STREET_ZOOM });
 
 /** The camera goes to the first fix unless the user has moved it. After that, only they move it. */
-export function useMapCamera(unavailable: boolean) {
+export function useViewpoint(unavailable: boolean) {
   const fix = usePosition((state) => state.fix);
   const map = useRef<MapHandle>(null);
   const [start] = useState(() => (fix ? around(fix) : WORLD));
