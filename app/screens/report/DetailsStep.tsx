@@ -1,3 +1,4 @@
+import { alertCenter } from '@safety/core/alerts/rules';
 import type { Point } from '@safety/core/geo';
 import { hasContactDetails } from '@safety/core/incidents/contactDetails';
 import { MAX_DESCRIPTION_CHARACTERS, description, type IncidentType } from '@safety/core/incidents/model';
@@ -12,6 +13,7 @@ import { deviceRegion } from '@lib/device/locale';
 import { describeCode } from '@lib/i18n/errors';
 import { incidentLooks } from '@lib/theme/incidentLooks';
 import { toast } from '@lib/toast';
+import { useAlertSettings } from '@stores/alerts/settings';
 import { useIncidents } from '@stores/incidents/cache';
 import { removeFromOutbox } from '@stores/outbox';
 import { usePosition } from '@stores/position';
@@ -72,11 +74,12 @@ export function DetailsStep({ type, editId, now, onBack, onClose }: Props) {
   const key = editId ?? NEW_DRAFT;
   const draft = useDrafts(({ byKey }) => byKey[key]);
   const fix = usePosition((position) => position.fix);
+  const alertPref = useAlertSettings(({ pref }) => pref);
   const [placeAsked, setPlaceAsked] = useState(false);
   const finished = useRef(false);
   const text = draft?.description ?? '';
   const fault = faultIn(text);
-  const place = choosePlace(draft?.pin, fix, now);
+  const place = choosePlace(draft?.pin, fix, alertCenter(alertPref) ?? null, now);
   const point = place.source === 'unconfirmed' ? null : place.point;
   const twinId = useTwinId(type, point, now);
 

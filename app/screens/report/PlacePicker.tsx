@@ -35,7 +35,8 @@ interface Props {
   onPlace(point: Point | undefined): void;
 }
 
-export function PlacePicker({ place: { point, source }, onPlace }: Props) {
+export function PlacePicker({ place, onPlace }: Props) {
+  const { point, source } = place;
   const { t } = useTranslation();
   const map = useRef<MapHandle>(null);
   const [start] = useState(() => startingCamera(point));
@@ -71,11 +72,11 @@ export function PlacePicker({ place: { point, source }, onPlace }: Props) {
           action={{ label: t('report.useMyLocation'), onPress: () => void locate() }}
         />
       )}
-      {source === 'unconfirmed' && (
+      {place.source === 'unconfirmed' && (
         <Banner
           icon="location-searching"
-          text={t(pinned ? 'report.oldPin' : 'report.unsureFix')}
-          action={{ label: t('report.confirmPlace'), onPress: () => onPlace(snapToBlock(point)) }}
+          text={t(`report.${place.doubt}`)}
+          action={{ label: t('report.confirmPlace'), onPress: () => onPlace(snapToBlock(place.point)) }}
         />
       )}
       {(source === 'fix' || source === 'hand') && (

@@ -40,12 +40,21 @@ export function isGoodFix(fix: Fix | null, now: number): fix is Fix {
 }
 
 export type Place =
-  { source: 'hand' | 'fix' | 'unconfirmed'; point: Point } | { source: 'missing'; point: null };
+  | { source: 'hand' | 'fix'; point: Point }
+  | { source: 'unconfirmed'; doubt: 'oldPin' | 'unsureFix' | 'savedPoint'; point: Point }
+  | { source: 'missing'; point: null };
 
 /** Where the report would go. A pin placed by hand wins over any fix. */
-export function choosePlace(pin: Draft['pin'], fix: Fix | null, now: number): Place {
-  if (pin) return { source: now - pin.at <= MAX_PIN_AGE ? 'hand' : 'unconfirmed', point: pin.point };
-  if (!fix) return { source: 'missing', point: null };
-  const point = { lat: fix.lat, lng: fix.lng };
-  return { source: isGoodFix(fix, now) ? 'fix' : 'unconfirmed', point };
+export function choosePlace(pin: Draft['pin'], fix: Fix | null, saved: Point | null, now: number): Place {
+  if (pin && now - pin.at <= MAX_PIN_AGE) return { source: 'hand', point: pin.point };
+  if (pin) return { source: 'unconfirmed', doubt: 'oldPin', point: pin.point };
+  if (fix) {
+    const point = { lat: fix.lat, lng: fix.lng };
+    return isGoodFix(fix, now)
+      ? { source: 'fix', point }
+      : { source: 'unconfirmed', doubt: 'unsureFix', point };
+  }
+  return saved
+    ? { source: 'unconfirmed', doubt: 'savedPoint', point: saved }
+    : { source: 'missing', point: null };
 }
