@@ -30,7 +30,12 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const bare = { headerShown: false };
 /** Over the map, with no transition: the type tiles must be there as the thumb lifts. */
-const overMap = { ...bare, presentation: 'containedTransparentModal', animation: 'none' } as const;
+const overMap = {
+  ...bare,
+  presentation: 'containedTransparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 function navigationTheme({ scheme, accent, background, text, border, danger }: Palette): Theme {
   const colors = { primary: accent, background, card: background, text, border, notification: danger };

@@ -1,10 +1,29 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
-import english from './locales/en/permissions.json';
+import english from './locales/en.json';
 
 const APP_ID = process.env.APP_ID ?? 'org.neighborhoodsafety.alert';
 const serverUrl = process.env.SERVER_URL?.replace(/\/+$/, '');
 const prompts = english.permissions;
+
+const LOCALES = join(__dirname, 'locales');
+
+/** iOS shows its permission prompt in the phone's language, from these. */
+const translatedPrompts = Object.fromEntries(
+  readdirSync(LOCALES)
+    .filter((file) => file.endsWith('.json'))
+    .map((file) => {
+      const { permissions } = JSON.parse(readFileSync(join(LOCALES, file), 'utf8')) as typeof english;
+      const tag = basename(file, '.json');
+      return [
+        tag === 'zh' ? 'zh-Hans' : tag,
+        { ios: { NSLocationWhenInUseUsageDescription: permissions.location } },
+      ];
+    }),
+);
 
 const config: ExpoConfig = {
   name: 'Safety Alert',
@@ -15,7 +34,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   extra: { serverUrl, developmentPort: Number(process.env.PORT ?? 8080) },
-  ios: { bundleIdentifier: APP_ID },
+  locales: translatedPrompts,
+  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APP_ID,
     // Drafts and cached reports say where someone lives, so they stay out of cloud backups.

@@ -3,7 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { expect, screenshot, test } from './support/fixtures';
 import { button } from './support/phone';
 
-test('onboarding: the notice, a code, then two permissions that can be skipped', async ({ freshPhone, server }) => {
+test('onboarding: the notice, a code, then two permissions that can be skipped', async ({
+  freshPhone,
+  server,
+}) => {
   const page = await freshPhone({ at: null });
   await page.goto('/');
   await expect(page.getByText(/not an emergency service/)).toBeVisible();

@@ -66,5 +66,6 @@ assert.deepEqual(plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g), [
 ]);
 assert.match(plist, /Your location centers the map/);
 assert.match(plist, /<string>safetyalert<\/string>/);
+assert.match(read('ios/SafetyAlert/Supporting/de.lproj/InfoPlist.strings'), /Standort/);
 assert.match(read('ios/Podfile'), /RNMapboxMaps/);
 console.log('The native projects declare what they should.');

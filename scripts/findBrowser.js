@@ -10,6 +10,8 @@ const APPLICATIONS = [
 
 /** @returns {string | undefined} `BROWSER_PATH`, or an installed Chromium or Chrome. */
 export function findBrowser() {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   return process.env.BROWSER_PATH ?? [...onPath, ...APPLICATIONS].find((path) => existsSync(path));
 }

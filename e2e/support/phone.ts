@@ -18,7 +18,11 @@ export interface PhoneOptions extends BrowserContextOptions {
 }
 
 /** A browser context of its own, the size of a small phone. */
-export async function newPhone(browser: Browser, server: TestServer, { at = DOWNTOWN, ...options }: PhoneOptions = {}) {
+export async function newPhone(
+  browser: Browser,
+  server: TestServer,
+  { at = DOWNTOWN, ...options }: PhoneOptions = {},
+) {
   const context = await browser.newContext({
     baseURL: server.url,
     viewport: { width: 360, height: 640 },
@@ -26,7 +30,10 @@ export async function newPhone(browser: Browser, server: TestServer, { at = DOWN
     colorScheme: 'dark',
     locale: 'en-US',
     timezoneId: 'America/Chicago',
-    ...(at && { permissions: ['geolocation'], geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 } }),
+    ...(at && {
+      permissions: ['geolocation'],
+      geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+    }),
     ...options,
   });
   return context.newPage();
@@ -47,7 +54,12 @@ export async function rememberSession(page: Page, person: TestClient): Promise<v
 }
 
 /** Goes through onboarding as a newcomer does. */
-export async function onboard(page: Page, server: TestServer, destination: string, allowLocation = true): Promise<void> {
+export async function onboard(
+  page: Page,
+  server: TestServer,
+  destination: string,
+  allowLocation = true,
+): Promise<void> {
   await page.goto('/');
   await button(page, 'Get started').click();
   await page.getByLabel('Phone number or e-mail').fill(destination);
