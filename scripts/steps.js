@@ -43,7 +43,7 @@ function sourceFiles(path) {
  * @param {string} stamp @param {string[]} inputs @param {() => void} work
  */
 function whenChanged(stamp, inputs, work) {
-  const hash = createHash('sha256').update(process.versions.modules ?? '');
+  const hash = createHash('sha256');
   for (const file of inputs.flatMap((input) => sourceFiles(join(ROOT, input))))
     hash.update(readFileSync(file));
   const digest = hash.digest('hex');
@@ -52,10 +52,12 @@ function whenChanged(stamp, inputs, work) {
   writeFileSync(stamp, digest);
 }
 
+/** npm writes its own record of the tree last, so a missing or older one means that work is due. */
 export function install() {
-  whenChanged(join(ROOT, 'node_modules', '.installed'), ['package-lock.json'], () =>
-    step('Installing packages (a few minutes, once)', ['npm', 'ci', '--include=dev']),
-  );
+  const record = statSync(join(ROOT, 'node_modules', '.package-lock.json'), { throwIfNoEntry: false });
+  if (record && record.mtimeMs >= statSync(join(ROOT, 'package-lock.json')).mtimeMs) return;
+  // `npm ci` empties the folder first, which would break a server that is running from it.
+  step('Installing packages (a few minutes, once)', ['npm', record ? 'install' : 'ci', '--include=dev']);
 }
 
 /** MapLibre loads its worker by address, so the bundler does not see it. */

@@ -16,7 +16,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async server({}, use) {
     const streets = await serveStreets();
     const server = await startTestServer({ webFolder: WEB_FOLDER, env: streets.env });

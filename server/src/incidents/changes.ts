@@ -5,9 +5,9 @@ import type { Tx } from '../db/schema';
 import { withdrawEvents, type Publisher } from '../live/feed';
 import { areaTopic, incidentChanged } from './events';
 import { toPublic } from './rows';
-import type { IncidentRow } from './tables';
+import type { StoredIncident } from './tables';
 
-export async function lockIncident(tx: Tx, id: string): Promise<IncidentRow | undefined> {
+export async function lockIncident(tx: Tx, id: string): Promise<StoredIncident | undefined> {
   await lockRow(tx, 'incidents', id);
   return tx.selectFrom('incidents').selectAll().where('id', '=', id).executeTakeFirst();
 }
@@ -16,8 +16,8 @@ export async function lockIncident(tx: Tx, id: string): Promise<IncidentRow | un
 export async function saveChange(
   tx: Tx,
   publish: Publisher,
-  row: IncidentRow,
-  change: Partial<IncidentRow>,
+  row: StoredIncident,
+  change: Partial<StoredIncident>,
 ): Promise<void> {
   await tx.updateTable('incidents').set(change).where('id', '=', row.id).execute();
   const incident = toPublic({ ...row, ...change });
@@ -31,7 +31,7 @@ export async function saveChange(
 }
 
 /** The row stays, without its text: it still counts against the hourly limit and answers a retry. */
-export async function markDeleted(tx: Tx, publish: Publisher, row: IncidentRow): Promise<void> {
+export async function markDeleted(tx: Tx, publish: Publisher, row: StoredIncident): Promise<void> {
   await tx.deleteFrom('votes').where('incidentId', '=', row.id).execute();
   await tx.deleteFrom('flags').where('incidentId', '=', row.id).execute();
   await saveChange(tx, publish, row, { status: 'deleted', description: '' });

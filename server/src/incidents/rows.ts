@@ -7,15 +7,15 @@ import { toIso } from '@safety/core/time';
 
 import type { Db } from '../db/schema';
 import { squaresOf } from './grid';
-import type { IncidentRow } from './tables';
+import type { StoredIncident } from './tables';
 
 type Report = Pick<
-  IncidentRow,
+  StoredIncident,
   'authorId' | 'clientId' | 'type' | 'lat' | 'lng' | 'description' | 'occurredAt'
 >;
 
 /** The exact point is dropped here, before anything is stored. */
-export function newRow(report: Report, createdAt: number): IncidentRow {
+export function newRow(report: Report, createdAt: number): StoredIncident {
   const block = snapToBlock(report);
   return {
     ...report,
@@ -32,7 +32,7 @@ export function newRow(report: Report, createdAt: number): IncidentRow {
 }
 
 /** Lists its fields one by one, because socket frames have no reply schema to hold the author back. */
-export function toPublic(row: IncidentRow): PublicIncident {
+export function toPublic(row: StoredIncident): PublicIncident {
   return {
     id: row.id,
     type: row.type,
@@ -64,7 +64,7 @@ export function selectFor(db: Db, userId: string) {
     .select(['votes.value as myVote', 'flags.at as flaggedAt']);
 }
 
-export type ViewedRow = IncidentRow & { myVote: Incident['myVote']; flaggedAt: number | null };
+export type ViewedRow = StoredIncident & { myVote: Incident['myVote']; flaggedAt: number | null };
 
 export function toIncident(row: ViewedRow, userId: string): Incident {
   const mine = row.authorId === userId;
@@ -78,7 +78,7 @@ export function toIncident(row: ViewedRow, userId: string): Incident {
 }
 
 /** An author still sees their hidden report. A deleted one is gone for all. */
-export function canSee(row: IncidentRow, userId: string): boolean {
+export function canSee(row: StoredIncident, userId: string): boolean {
   return isVisible(row.status) || (row.status === 'hidden' && row.authorId === userId);
 }
 

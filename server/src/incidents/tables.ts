@@ -2,7 +2,7 @@ import type { IncidentStatus, IncidentType, VoteValue } from '@safety/core/incid
 
 import type { Flag } from '../db/schema';
 
-export interface IncidentRow {
+export interface StoredIncident {
   id: string;
   /** Null for samples, and once the author's account is deleted. */
   authorId: string | null;
@@ -24,7 +24,7 @@ export interface IncidentRow {
 }
 
 export interface IncidentTables {
-  incidents: IncidentRow;
+  incidents: StoredIncident;
   votes: { incidentId: string; userId: string; value: VoteValue; at: number };
   flags: { incidentId: string; userId: string; reason: string; at: number };
 }
