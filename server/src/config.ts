@@ -30,7 +30,6 @@ const settings = z
     MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token, starting with pk.').optional(),
     MAP_STYLE_URL: styleUrl,
     MAP_DARK_STYLE_URL: styleUrl,
-    MAP_SATELLITE_STYLE_URL: styleUrl,
     REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().min(1).default(1200),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })

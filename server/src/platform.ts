@@ -24,7 +24,6 @@ export const platform: Feature = {
         mapboxToken: config.MAPBOX_TOKEN ?? null,
         streetStyleUrl: config.MAP_STYLE_URL ?? null,
         darkStreetStyleUrl: config.MAP_DARK_STYLE_URL ?? null,
-        satelliteStyleUrl: config.MAP_SATELLITE_STYLE_URL ?? null,
       },
     }));
 

@@ -20,7 +20,6 @@ export const serviceInfo = z.object({
     /** Own MapLibre styles, for the browser only. */
     streetStyleUrl: z.string().nullable(),
     darkStreetStyleUrl: z.string().nullable(),
-    satelliteStyleUrl: z.string().nullable(),
   }),
 });
 export type ServiceInfo = z.infer<typeof serviceInfo>;
